@@ -1,0 +1,63 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import helmet from "@fastify/helmet";
+import serveStatic from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+import { Problem } from "./problem.ts";
+
+const APP_ROUTES = [
+  "/",
+  "/map",
+  "/crossings",
+  "/settings",
+  "/crossing/:portId",
+];
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+export async function serveWebApp(
+  app: FastifyInstance,
+  { root }: { root: string | undefined },
+): Promise<void> {
+  if (!root || !existsSync(join(root, "index.html"))) {
+    for (const route of APP_ROUTES) {
+      app.get(route, () => {
+        throw new Problem(
+          404,
+          "web_app_not_built",
+          "The API is up, but the web app is not built: run `npm run build`",
+        );
+      });
+    }
+    return;
+  }
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // Upgrading requests would break the app on a plain-HTTP home network.
+      directives: {
+        connectSrc: ["'self'", "https:"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(serveStatic, {
+    root,
+    index: false,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      response.setHeader(
+        "cache-control",
+        HASHED_NAME.test(path)
+          ? "public, max-age=31536000, immutable"
+          : "no-cache",
+      );
+      response.setHeader("vary", "accept-encoding");
+    },
+  });
+  for (const route of APP_ROUTES)
+    app.get(route, (_, reply) => reply.sendFile("index.html"));
+}
