@@ -1,0 +1,13 @@
+const { createHash } = require("node:crypto");
+const { getDefaultConfig } = require("expo/metro-config");
+const { getConfig } = require("expo/config");
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push("woff2");
+// The web build inlines the app's config, which Metro's cache does not track: a new API address would be ignored.
+config.cacheVersion = createHash("sha256")
+  .update(JSON.stringify(getConfig(__dirname).exp.extra ?? {}))
+  .digest("hex");
+
+module.exports = config;
