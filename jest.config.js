@@ -9,7 +9,7 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/(dist|\\.cache|ios|android)/"],
   // The first test of a cold run compiles the router and every screen.
   testTimeout: 180_000,
-  resolver: "react-native-worklets/jest/resolver",
+  resolver: "<rootDir>/jest.resolver.js",
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     // The Node build makes real requests, so tests can talk to a server on loopback.
