@@ -1,6 +1,10 @@
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE } from "@border-wait/rules";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from "fastify";
 import type { Clock } from "../clock.ts";
 import type { Publisher } from "../publish/publisher.ts";
 import type { ServerSettings } from "../settings.ts";
@@ -56,7 +60,7 @@ export async function buildHttpServer(
   const app = Fastify({
     loggerInstance: log,
     // Request lines would hold client addresses, and cost more than the replies.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY.filter((entry) => entry !== "none"),
     requestTimeout: 30_000,
