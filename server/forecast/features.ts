@@ -111,27 +111,47 @@ function recentFeatures(
   return { values, dayStrain, weekStrain };
 }
 
+interface PastDay {
+  daysAgo: number;
+  /** The wait at the hour of the current report. */
+  startMin: number;
+  weight: number;
+}
+
+/** Days weigh more for beginning like today, for being recent, and for being the same weekday. */
+function pastDays(
+  ring: SampleRing,
+  reportHour: number,
+  currentMin: number,
+): PastDay[] {
+  const days: PastDay[] = [];
+  for (let daysAgo = 1; daysAgo <= 3 * RECENT_DAYS; daysAgo++) {
+    const startMin = ring.at(reportHour - daysAgo * 24);
+    if (Number.isNaN(startMin)) continue;
+    const distance = 0.15 + Math.abs(logRatio(startMin, currentMin));
+    const weight =
+      ((daysAgo % 7 === 0 ? 3 : 1) / (distance * distance)) *
+      (RECENT_DAYS / (RECENT_DAYS + daysAgo));
+    days.push({ daysAgo, startMin, weight });
+  }
+  return days;
+}
+
 /** What followed this hour on recent days: the plain change, and on days that began like today. */
 function analogues(
   ring: SampleRing,
-  fromHour: number,
+  days: readonly PastDay[],
   toHour: number,
-  currentMin: number,
 ): number[] {
   const changes: number[] = [];
   let weightSum = 0;
   let weightedChange = 0;
   let unchanged = 0;
   let fell = 0;
-  for (let day = 1; day <= 3 * RECENT_DAYS; day++) {
-    const from = ring.at(fromHour - day * 24);
-    const change = ring.at(toHour - day * 24) - from;
+  for (const { daysAgo, startMin, weight } of days) {
+    const change = ring.at(toHour - daysAgo * 24) - startMin;
     if (Number.isNaN(change)) continue;
-    if (day <= RECENT_DAYS) changes.push(change);
-    const weight =
-      ((day % 7 === 0 ? 3 : 1) /
-        (0.15 + Math.abs(logRatio(from, currentMin))) ** 2) *
-      (RECENT_DAYS / (RECENT_DAYS + day));
+    if (daysAgo <= RECENT_DAYS) changes.push(change);
     weightSum += weight;
     weightedChange += weight * change;
     if (change === 0) unchanged += weight;
@@ -168,9 +188,11 @@ function caseOf(
   );
   const siblingStrain = knownMean(siblings.map((other) => other.strain));
   let recent: ReturnType<typeof recentFeatures> | undefined;
+  let days: PastDay[] | undefined;
 
   function row(horizonHours: number, cold = false): Float32Array {
     recent ??= recentFeatures(lane, history);
+    days ??= pastDays(ring, reportHour, currentMin);
     const targetHour = Math.floor(
       wallHour(state.fetchedAt + horizonHours * HOUR, port.timeZone),
     );
@@ -209,8 +231,8 @@ function caseOf(
     const daily = ring.every(24, targetHour - 24, RECENT_DAYS);
     const own = [
       ...recent.values,
-      ...analogues(ring, reportHour, laggedHour, currentMin),
-      ...analogues(ring, reportHour, targetHour, currentMin),
+      ...analogues(ring, days, laggedHour),
+      ...analogues(ring, days, targetHour),
       scaled(recent.dayStrain),
       scaled(recent.weekStrain),
       weeklyQuantile(0.2),
@@ -225,9 +247,12 @@ function caseOf(
       siblingMove,
     ];
     const unseasoned = cold || daily.length === 0;
-    return new Float32Array(
+    const values = new Float32Array(
       always.concat(unseasoned ? own.fill(NaN) : own),
-    ).map((value) => (Number.isNaN(value) ? MISSING : value));
+    );
+    for (let index = 0; index < values.length; index++)
+      if (Number.isNaN(values[index])) values[index] = MISSING;
+    return values;
   }
 
   return { key, id, port, currentMin, row };

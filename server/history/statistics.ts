@@ -16,6 +16,15 @@ export function quantileOfSorted(
   );
 }
 
+/** For a few dozen values, where sorting by insertion is far quicker than the built-in sorts. */
 export function quantile(values: readonly number[], share: number): number {
-  return quantileOfSorted(Float64Array.from(values).sort(), share);
+  const sorted = values.slice();
+  for (let next = 1; next < sorted.length; next++) {
+    const value = sorted[next]!;
+    let place = next;
+    for (; place > 0 && sorted[place - 1]! > value; place--)
+      sorted[place] = sorted[place - 1]!;
+    sorted[place] = value;
+  }
+  return quantileOfSorted(sorted, share);
 }
