@@ -1,0 +1,142 @@
+import {
+  ALWAYS_OPEN,
+  formatDuration,
+  formatHour,
+  formatLane,
+  hoursOf,
+  isLive,
+  parseOpeningHours,
+  portName,
+  rowsOfLane,
+  type LaneChoice,
+  type OpeningHours,
+  type Port,
+} from "@border-wait/rules";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
+import { Suspense, lazy, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { PageScroll } from "@/src/components/layouts/Page";
+import { AppText } from "@/src/components/ui/AppText";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { Panel } from "@/src/components/ui/Panel";
+import { QUERIES } from "@/src/configs/query/queries";
+import { usePalette } from "@/src/contexts/PaletteContext";
+import { ConditionPanels } from "@/src/features/conditions/views/ConditionPanels";
+import { FavouriteStar } from "@/src/features/favourites/views/FavouriteStar";
+import { reportLines } from "@/src/features/waits/reportLines";
+import { useLaneReport } from "@/src/features/waits/useLaneReport";
+import { ReportBody } from "@/src/features/waits/views/ReportBody";
+import { WaitsScreen } from "@/src/features/waits/views/WaitsScreen";
+import { usePreferences } from "@/src/hooks/usePreferences";
+import { useWording, type Wording } from "@/src/hooks/useWording";
+import { LanesTable } from "./LanesTable";
+import { OutlookChart } from "./OutlookChart";
+import { Planner } from "./Planner";
+
+// Its animation library is large, and Home does not need it.
+const HourlyChart = lazy(() => import("./HourlyChart"));
+
+function hoursInWords(hours: OpeningHours, { t, language }: Wording): string {
+  if (hours === ALWAYS_OPEN) return t("detail.allDay");
+  return [hours.opens, hours.closes]
+    .map((minute) => formatHour(Math.floor(minute / 60), language, minute % 60))
+    .join("–");
+}
+
+export function DetailScreen({ port }: { port: Port }): ReactElement {
+  const wording = useWording();
+  const { t, language } = wording;
+  const { text } = usePalette();
+  const { mode, lane } = usePreferences();
+  const [choice, setChoice] = useState<LaneChoice>({ mode, lane });
+  const report = useLaneReport(port, choice);
+  const { snapshot, now, view, guidance, stats } = report;
+
+  const id = { portId: port.id, ...choice };
+  const demo = snapshot?.demo ?? false;
+  const enabled = port.inFeed && snapshot !== undefined;
+  const [series] = rowsOfLane(
+    useQuery({ ...QUERIES.series(port.id, demo), enabled }).data,
+    id,
+  );
+  const [outlook] = rowsOfLane(
+    useQuery({ ...QUERIES.outlook(port.id, demo), enabled }).data,
+    id,
+  );
+  const hoursText = hoursOf(port, snapshot);
+  const hours = parseOpeningHours(hoursText);
+  const { timeZone } = port;
+  const hasLane = view.state !== "na" && view.state !== "unreported";
+  const back = (
+    <IconButton
+      label={t("common.back")}
+      onPress={() => (router.canGoBack() ? router.back() : router.replace("/"))}
+    >
+      <ArrowLeftIcon size={24} color={text} />
+    </IconButton>
+  );
+
+  return (
+    <WaitsScreen
+      title={portName(port, language)}
+      leading={back}
+      trailing={<FavouriteStar port={port} />}
+    >
+      <PageScroll>
+        <View>
+          <AppText>
+            {port.cityOther} → {port.cityUS}
+          </AppText>
+          {hoursText !== "" && (
+            <AppText variant="small" muted>
+              {t("detail.hours", {
+                hours: hours ? hoursInWords(hours, wording) : hoursText,
+              })}
+            </AppText>
+          )}
+        </View>
+        <Panel title={formatLane(choice, language)}>
+          <ReportBody report={report} lines={reportLines(report, wording)}>
+            {guidance && (
+              <AppText variant="small">
+                {t("advice.projected", {
+                  span: formatDuration(guidance.projectedMin),
+                })}
+                {guidance.changeMin !== 0 &&
+                  ` · ${t("advice.change", { change: `${guidance.changeMin > 0 ? "+" : "−"}${Math.abs(guidance.changeMin)}` })}`}
+              </AppText>
+            )}
+          </ReportBody>
+        </Panel>
+        {port.inFeed && <LanesTable report={report} onChoose={setChoice} />}
+        {hasLane && (
+          <>
+            {outlook && view.state === "wait" && (
+              <OutlookChart
+                outlook={outlook}
+                series={series?.points ?? []}
+                hours={hours}
+                timeZone={timeZone}
+                now={now}
+              />
+            )}
+            <Planner
+              now={now}
+              timeZone={timeZone}
+              hours={hours}
+              liveMin={isLive(view) ? view.delayMin : null}
+              outlook={outlook}
+              stats={stats}
+            />
+            <Suspense>
+              <HourlyChart report={report} />
+            </Suspense>
+          </>
+        )}
+        <ConditionPanels port={port} />
+      </PageScroll>
+    </WaitsScreen>
+  );
+}

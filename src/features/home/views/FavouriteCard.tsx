@@ -1,0 +1,93 @@
+import {
+  HOUR,
+  formatLane,
+  portName,
+  spokenWait,
+  type LaneChoice,
+  type Port,
+  type Snapshot,
+} from "@border-wait/rules";
+import { router } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/AppText";
+import { Panel } from "@/src/components/ui/Panel";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { QUERIES } from "@/src/configs/query/queries";
+import { queryClient } from "@/src/configs/query/queryClient";
+import { useWeather } from "@/src/features/conditions/useConditions";
+import { reportLines } from "@/src/features/waits/reportLines";
+import { useLaneReport } from "@/src/features/waits/useLaneReport";
+import { ReportBody } from "@/src/features/waits/views/ReportBody";
+import { useWording } from "@/src/hooks/useWording";
+
+/** Keeps an outlook on the device, so that Detail's planner works once the signal is gone. */
+function useOutlookAtHand(port: Port, snapshot: Snapshot | undefined): void {
+  useEffect(() => {
+    if (snapshot && port.inFeed)
+      void queryClient.prefetchQuery({
+        ...QUERIES.outlook(port.id, snapshot.demo ?? false),
+        staleTime: 2 * HOUR,
+      });
+  }, [port, snapshot]);
+}
+
+export function FavouriteCard({
+  port,
+  choice,
+}: {
+  port: Port;
+  choice: LaneChoice;
+}): ReactElement {
+  const wording = useWording();
+  const { t, language, words } = wording;
+  const report = useLaneReport(port, choice);
+  const weather = useWeather(port);
+  useOutlookAtHand(port, report.snapshot);
+
+  const lines = reportLines(report, wording);
+  const name = portName(port, language);
+  const lane = formatLane(choice, language);
+  const weatherLine =
+    weather &&
+    `${t("conditions.weather")}: ${weather.figure} · ${weather.caveat}`;
+  const spoken = [
+    `${name}, ${lane} ${words.intoUS}: ${spokenWait(report.view, language)}`,
+    report.view.outdated && words.outdated,
+    ...[
+      lines.trend,
+      lines.versusUsual,
+      lines.advice,
+      lines.across,
+      lines.why,
+      ...lines.notes,
+      lines.times,
+      weatherLine,
+    ],
+  ].flatMap((part) =>
+    part ? [`${part.replace(/\.$/, "").replaceAll(" · ", ", ")}.`] : [],
+  );
+
+  return (
+    <Touchable
+      testID={`card-${port.id}`}
+      aria-label={spoken.join(" ")}
+      onPress={() => router.push(`/crossing/${port.id}`)}
+    >
+      <Panel>
+        <View>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small" muted>
+            {port.cityOther} → {port.cityUS} · {lane}
+          </AppText>
+        </View>
+        <ReportBody report={report} lines={lines} />
+        {weatherLine && (
+          <AppText variant="caption" muted>
+            {weatherLine}
+          </AppText>
+        )}
+      </Panel>
+    </Touchable>
+  );
+}

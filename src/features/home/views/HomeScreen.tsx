@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { EmptyState } from "@/src/components/layouts/EmptyState";
+import { PageScroll } from "@/src/components/layouts/Page";
+import { AppText } from "@/src/components/ui/AppText";
+import { Row } from "@/src/components/ui/Row";
+import { useRate } from "@/src/features/conditions/useConditions";
+import { useFavourites } from "@/src/features/favourites/useFavourites";
+import { WaitsScreen } from "@/src/features/waits/views/WaitsScreen";
+import { usePreferences } from "@/src/hooks/usePreferences";
+import { useWaits } from "@/src/hooks/useWaits";
+import { FavouriteCard } from "./FavouriteCard";
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { ports } = useFavourites();
+  const { mode, lane } = usePreferences();
+  const { refresh, refreshing } = useWaits();
+  const rate = useRate("MXN");
+  return (
+    <WaitsScreen title={t("tabs.home")}>
+      <PageScroll
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+        }
+      >
+        {rate && (
+          <Row spread wrap>
+            <AppText variant="small" bold>
+              {rate.figure}
+            </AppText>
+            <AppText variant="caption" muted>
+              {rate.caveat}
+            </AppText>
+          </Row>
+        )}
+        {ports.map((port) => (
+          <FavouriteCard key={port.id} port={port} choice={{ mode, lane }} />
+        ))}
+        {ports.length === 0 && (
+          <EmptyState title={t("home.empty")} hint={t("home.emptyHint")} />
+        )}
+      </PageScroll>
+    </WaitsScreen>
+  );
+}
