@@ -38,11 +38,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js"],
-    languageOptions: { globals: { __dirname: "readonly" } },
+    files: ["**/*.config.js"],
+    languageOptions: {
+      globals: { __dirname: "readonly", __filename: "readonly" },
+    },
   },
   {
-    files: ["server/**", "scripts/**", "bench/**", "tests/**"],
+    files: ["app.config.ts", "server/**", "scripts/**", "bench/**", "tests/**"],
     // These guard what Metro inlines into the app; the rest runs on Node.
     rules: {
       "expo/no-dynamic-env-var": "off",
