@@ -1,0 +1,233 @@
+import assert from "node:assert/strict";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import * as rules from "@border-wait/rules";
+import * as v from "valibot";
+import { healthShape } from "../../server/health.ts";
+import {
+  SAN_YSIDRO,
+  readingOf,
+  serveOnLoopback,
+  startBackend,
+  tempFolder,
+} from "./support.ts";
+
+const lanes = { [SAN_YSIDRO]: 50 };
+
+test("every route answers in its published shape", async (t) => {
+  const { poll, json, get } = await startBackend(t);
+  await poll({ lanes });
+  const { paths } = await json("/openapi.json");
+  for (const [route, shape] of Object.entries({
+    "/snapshot": rules.snapshotShape,
+    "/series/{portId}": rules.seriesShape,
+    "/stats/{portId}": rules.statsShape,
+    "/outlook/{portId}": rules.outlooksShape,
+    "/widget/{portId}": rules.widgetCardShape,
+    "/weather/{portId}": rules.weatherShape,
+    "/rate": rules.rateShape,
+    "/health": healthShape,
+  })) {
+    v.parse(
+      shape,
+      await json(`${route.replace("{portId}", "250401")}?quote=MXN`),
+    );
+    assert.ok(paths[route].get.responses[200], route);
+  }
+  assert.match(
+    await (await get("/metrics")).text(),
+    /border_wait_polls_total\{result="ok"\} 1\n[^]*route="\/snapshot",status="2xx"\} 1\n/,
+  );
+});
+
+test("errors name their cause and are never cached", async (t) => {
+  const { get, url } = await startBackend(t);
+  for (const [path, status, cause] of [
+    ["/snapshot", 503, /has not answered/],
+    ...["series", "stats", "outlook", "widget", "weather"].map((name) => [
+      `/${name}/70801`,
+      404,
+      /70801/,
+    ]),
+    ["/rate", 400, /quote must be one of/],
+    ["/rate?quote=MXN&quote=CAD", 400, /once/],
+    ["/widget/250401?lane=fast", 400, /lane must be one of/],
+    ["/widget/250401?tz=Mars/Base", 400, /time zone/],
+    ["/stats/%zz", 400, /not a valid url/],
+    ["/", 404, /npm run build/],
+  ]) {
+    const response = await get(path);
+    assert.deepEqual(
+      [path, response.status, response.headers.get("cache-control")],
+      [path, status, "no-store"],
+    );
+    assert.match((await response.json()).message, cause);
+  }
+  assert.equal((await fetch(`${url}/control`, { method: "POST" })).status, 404);
+});
+
+test("the snapshot is compressed on request, and revalidates until the next poll", async (t) => {
+  const { poll, pass, get } = await startBackend(t);
+  await poll({ lanes });
+  const { headers } = await get("/snapshot");
+  assert.equal(headers.get("content-encoding"), "gzip");
+  assert.match(headers.get("cache-control"), /max-age=0, s-maxage=30/);
+  assert.equal(
+    (await get("/snapshot", { "accept-encoding": "gzip;q=0" })).headers.get(
+      "content-encoding",
+    ),
+    null,
+  );
+  const known = { "if-none-match": headers.get("etag") };
+  assert.equal((await get("/snapshot", known)).status, 304);
+  pass(2);
+  await poll();
+  assert.equal((await get("/snapshot", known)).status, 200);
+});
+
+test("ids stay text through parser, database, URL and deep link", async (t) => {
+  const { poll, json } = await startBackend(t);
+  const ids = ["l24501", "L01901", "070801"];
+  await poll({
+    lanes: Object.fromEntries(ids.map((id) => [`${id}:vehicle:standard`, 15])),
+  });
+  for (const id of ids) {
+    assert.equal((await json(`/series/${id}`))[0].portId, id);
+    const { link, wait } = await json(`/widget/${id}`);
+    assert.deepEqual([link, wait], [`borderwait://crossing/${id}`, "15 min"]);
+  }
+  assert.equal((await json("/series/240104"))[0].portId, "240203");
+});
+
+test("Sunday 8 pm at San Ysidro is one sample of Sunday 8 pm", async (t) => {
+  const { poll, pass, json } = await startBackend(t, {
+    at: "2025-06-02T03:05:00Z",
+  });
+  for (let polls = 0; polls < 3; polls++, pass(5)) await poll({ lanes });
+  const counted = (await json("/stats/250401")).filter(
+    ({ samples }) => samples > 0,
+  );
+  assert.deepEqual(
+    counted.map(({ weekday, hour, samples }) => [weekday, hour, samples]),
+    [[0, 20, 1]],
+  );
+});
+
+test("a fast-falling line says wait, as the shared rule does from /series and /stats", async (t) => {
+  const { poll, pass, json, clock } = await startBackend(t);
+  for (const delayMin of [120, 100, 80, 60]) {
+    pass(10);
+    await poll({ lanes: { [SAN_YSIDRO]: delayMin } });
+  }
+  const id = rules.laneIdOf(SAN_YSIDRO);
+  const { projectedMin } = rules.recommend({
+    currentMin: 60,
+    series: rules.rowsOfLane(await json("/series/250401"), id)[0].points,
+    week: rules.usualWeekOf(rules.rowsOfLane(await json("/stats/250401"), id)),
+    timeZone: "America/Los_Angeles",
+    now: clock(),
+  });
+  const reading = readingOf(await json("/snapshot"));
+  assert.deepEqual(
+    [reading.trend, reading.advice, reading.projectedMin],
+    ["falling", "wait_30", projectedMin],
+  );
+});
+
+test("the rate limit counts each address behind a proxy, and spares loopback", async (t) => {
+  const { get, logLines } = await startBackend(t, {
+    env: { RATE_LIMIT_PER_MINUTE: "2" },
+  });
+  const from = (address) =>
+    get("/health", address && { "x-forwarded-for": address });
+  const statuses = [];
+  for (const address of [
+    "203.0.113.1",
+    "203.0.113.1",
+    "203.0.113.1",
+    "127.0.0.1, 203.0.113.1",
+    "203.0.113.2",
+    ...Array(3),
+  ])
+    statuses.push((await from(address)).status);
+  assert.deepEqual(statuses, [200, 200, 429, 429, 200, 200, 200, 200]);
+  assert.ok((await from("203.0.113.1")).headers.get("retry-after") > 0);
+  assert.doesNotMatch(logLines.join(), /203\.0\.113/);
+});
+
+test("the web app is served at its deep links, with security headers", async (t) => {
+  const webRoot = tempFolder(t);
+  writeFileSync(join(webRoot, "index.html"), "<p>app");
+  const script = `entry-${"a".repeat(32)}.js`;
+  writeFileSync(join(webRoot, script), "1");
+  const { get } = await startBackend(t, { webRoot });
+  for (const path of ["/", "/crossing/l24501"]) {
+    const response = await get(path);
+    assert.equal(await response.text(), "<p>app");
+    assert.match(
+      response.headers.get("content-security-policy"),
+      /default-src 'self'/,
+    );
+  }
+  assert.match(
+    (await get(`/${script}`)).headers.get("cache-control"),
+    /immutable/,
+  );
+  const missing = await get("/missing.js");
+  assert.deepEqual(
+    [missing.status, (await missing.json()).code],
+    [404, "not_found"],
+  );
+});
+
+test("weather is mapped from its source, fetched once, and kept through a failure", async (t) => {
+  const asked = [];
+  let body = JSON.stringify({
+    now: { f: 68, sky: [{ text: "rain" }], pop: 0.4 },
+  });
+  const source = await serveOnLoopback(t, (request, response) => {
+    asked.push([request.url, request.headers["x-key"]]);
+    response.end(body);
+  });
+  const { json, get, pass, logLines } = await startBackend(t, {
+    env: {
+      WEATHER_URL: `${source}/?lat={lat}`,
+      WEATHER_HEADER: "X-Key: hush",
+      WEATHER_TEMP_FIELD: "now.f",
+      WEATHER_TEMP_UNIT: "F",
+      WEATHER_CONDITION_FIELD: "now.sky[0].text",
+      WEATHER_RAIN_FIELD: "now.pop",
+      WEATHER_RAIN_SCALE: "100",
+    },
+  });
+  const [weather] = await Promise.all(
+    [1, 2, 3].map(() => json("/weather/250401")),
+  );
+  assert.deepEqual(
+    [weather.tempC, weather.condition, weather.rainChancePct, weather.sample],
+    [20, "rain", 40, undefined],
+  );
+  assert.deepEqual(asked, [["/?lat=32.54253", "hush"]]);
+  body = "bad key hush";
+  pass(31);
+  assert.deepEqual(await json("/weather/250401"), weather);
+  const failed = await get("/weather/250601");
+  assert.equal(failed.status, 502);
+  assert.doesNotMatch((await failed.text()) + logLines.join(), /hush/);
+});
+
+test("a rate is read by currency, refused when absurd, and marked when it is a sample", async (t) => {
+  const RATE_URL = await serveOnLoopback(t, (_, response) =>
+    response.end('{"rates":{"MXN":"17.25","CAD":0}}'),
+  );
+  const { json } = await startBackend(t, {
+    env: { RATE_URL, RATE_FIELD: "rates.{quote}" },
+  });
+  assert.equal((await json("/rate?quote=mxn")).value, 17.25);
+  assert.equal((await json("/rate?quote=CAD")).code, "no_rate");
+  assert.equal(
+    (await (await startBackend(t)).json("/rate?quote=MXN")).sample,
+    true,
+  );
+});
