@@ -1,4 +1,5 @@
-export const TREE_DEPTH = 6;
+const TREE_DEPTH = 6;
+const LEAF_MASK = 2 ** TREE_DEPTH - 1;
 export const SPLITS_PER_TREE = 2 ** TREE_DEPTH - 1;
 
 /** A full binary tree in heap order. A row goes right when its feature is above the threshold. */
@@ -38,9 +39,13 @@ function thresholdsByFeature(trees: readonly Tree[]): Float32Array[] {
 
 /** How many of the thresholds are below `value`. */
 function rankOf(value: number, thresholds: Float32Array): number {
-  let rank = 0;
-  while (rank < thresholds.length && thresholds[rank]! < value) rank++;
-  return rank;
+  let low = 0;
+  for (let high = thresholds.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (thresholds[middle]! < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Walks a level of every tree at a time, so that no step waits for the one before it. */
@@ -60,7 +65,7 @@ function sumOfLeaves(
   }
   let score = base;
   for (let tree = 0; tree < count; tree++)
-    score += leaves[(tree << TREE_DEPTH) | (nodes[tree]! & SPLITS_PER_TREE)]!;
+    score += leaves[(tree << TREE_DEPTH) | (nodes[tree]! & LEAF_MASK)]!;
   return score;
 }
 

@@ -6,6 +6,7 @@ import {
   toIso,
   type SeriesPoint,
 } from "@border-wait/rules";
+import { LRUCache } from "lru-cache";
 import type { FeedState, Report } from "./feedState.ts";
 
 export const MARKS_KEPT = SERIES_SPAN / SERIES_STEP;
@@ -57,12 +58,18 @@ export function extendSeries(
   return first < 0 ? undefined : values.slice(first);
 }
 
+/** Every lane has the same marks, and writing a date out costs more than the rest of its advice. */
+const markLabels = new LRUCache<number, string>({
+  max: 2 * MARKS_KEPT,
+  memoMethod: (mark) => toIso(mark),
+});
+
 export function seriesPoints(state: FeedState, key: string): SeriesPoint[] {
   const values = state.series[key] ?? [];
   const start = lastMark(state.fetchedAt) - (values.length - 1) * SERIES_STEP;
   return values.flatMap((delayMin, index) =>
     delayMin === null
       ? []
-      : [{ t: toIso(start + index * SERIES_STEP), delayMin }],
+      : [{ t: markLabels.memo(start + index * SERIES_STEP), delayMin }],
   );
 }
