@@ -88,9 +88,11 @@ export function createWidgetKeeper(
       if (!(await homeScreen.hasWidget())) return;
       const state = await read();
       if (!state?.url || isYoungerThan(state, REFRESH_EVERY.widget)) return;
-      // Drawn first, so that an old card turns grey even when the request fails.
-      await homeScreen.redraw(state);
       await refresh();
+      // With no new card, the old one may still be due to turn grey.
+      const after = await read();
+      if (after?.card?.fetchedAt === state.card?.fetchedAt)
+        await homeScreen.redraw(after);
     },
   };
 }

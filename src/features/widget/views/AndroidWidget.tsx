@@ -22,7 +22,7 @@ type Size = Pick<WidgetInfo, "width" | "height">;
 
 /** In dp. Launchers differ, so the layout follows the room given and not the widget's name. */
 const WIDE_FROM = 240;
-const TALL_FROM = 170;
+const TALL_FROM = 190;
 
 interface LineProps {
   text: string;
@@ -66,6 +66,8 @@ function CardFace({ card, look, palette, size }: CardProps) {
   const wide = size.width >= WIDE_FROM;
   const tall = size.height >= TALL_FROM;
   const paint = TONE_PAINT[look.tone];
+  const narrowSize = tall ? TEXT_SIZE.title : TEXT_SIZE.body;
+  const figureSize = wide ? TEXT_SIZE.display : narrowSize;
   const isFigure = /^\d/.test(card.wait);
   // Short of room, the trend gives way to the advice under it.
   const notes = look.note
@@ -108,9 +110,7 @@ function CardFace({ card, look, palette, size }: CardProps) {
           <Line
             text={card.wait}
             color={paint.ink}
-            size={
-              isFigure && (wide || tall) ? TEXT_SIZE.display : TEXT_SIZE.body
-            }
+            size={isFigure ? figureSize : TEXT_SIZE.body}
             bold
           />
         </FlexWidget>
