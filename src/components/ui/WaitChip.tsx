@@ -11,9 +11,12 @@ import { AppText } from "./AppText";
 export function WaitChip({
   view,
   large,
+  narrow,
 }: {
   view: LaneView;
   large?: boolean;
+  /** Leaves it to the caller to say that the wait is not current. */
+  narrow?: boolean;
 }): ReactElement {
   const sheet = useSheet(sheetFor);
   const { language, words } = useWording();
@@ -31,7 +34,7 @@ export function WaitChip({
       >
         {formatWait(view, language)}
       </AppText>
-      {view.outdated && (
+      {view.outdated && !narrow && (
         <AppText variant="caption" style={{ color: ink }}>
           {words.outdated}
         </AppText>

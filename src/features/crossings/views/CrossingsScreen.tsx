@@ -21,6 +21,8 @@ import { GAP, RADIUS, TEXT_SIZE, TOUCH } from "@/src/styles/theme/scale";
 import { searchCrossings } from "../services/search";
 import { CrossingRow } from "./CrossingRow";
 
+const STATE_ORDER = ["wait", "no_data", "closed", "na", "unreported"];
+
 const REGIONS = BORDERS.flatMap((border) => {
   const ports = PORTS.filter((port) => port.border === border);
   return [...new Set(ports.map((port) => port.region))].map((region) => ({
@@ -40,8 +42,10 @@ export default function CrossingsScreen(): ReactElement {
   const query = useDeferredValue(typed).trim();
 
   const viewOf = (port: Port) => viewLane(snapshot, port, { mode, lane }, now);
-  const usefulness = (port: Port): number =>
-    Number(isLive(viewOf(port))) + Number(port.inFeed);
+  const usefulness = (port: Port): number => {
+    const view = viewOf(port);
+    return Number(isLive(view)) - STATE_ORDER.indexOf(view.state);
+  };
   const sections = query
     ? [{ key: "found", title: "", data: searchCrossings(query) }].filter(
         ({ data }) => data.length > 0,

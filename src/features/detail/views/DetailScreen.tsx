@@ -36,7 +36,10 @@ import { OutlookChart } from "./OutlookChart";
 import { Planner } from "./Planner";
 
 // Its animation library is large, and Home does not need it.
-const HourlyChart = lazy(() => import("./HourlyChart"));
+const HourlyChart = lazy(async () => ({
+  default: (await import("@/src/features/shell/views/animatedViews"))
+    .HourlyChart,
+}));
 
 function hoursInWords(hours: OpeningHours, { t, language }: Wording): string {
   if (hours === ALWAYS_OPEN) return t("detail.allDay");
@@ -123,6 +126,7 @@ export function DetailScreen({ port }: { port: Port }): ReactElement {
               />
             )}
             <Planner
+              laneClosed={view.state === "closed" && !view.outdated}
               now={now}
               timeZone={timeZone}
               hours={hours}

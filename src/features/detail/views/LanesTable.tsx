@@ -2,6 +2,7 @@ import {
   LANES,
   LANE_NAMES,
   TRAVEL_MODES,
+  isLive,
   viewLane,
   type LaneChoice,
 } from "@border-wait/rules";
@@ -48,8 +49,13 @@ export function LanesTable({
                   style={[sheet.cell, chosen && sheet.chosen]}
                 >
                   <AppText variant="caption">{LANE_NAMES[lane]}</AppText>
-                  <WaitChip view={view} />
-                  {view.state === "wait" && view.lanesOpen !== null && (
+                  <WaitChip view={view} narrow />
+                  {view.outdated && (
+                    <AppText variant="caption" bold>
+                      {t("detail.old")}
+                    </AppText>
+                  )}
+                  {isLive(view) && view.lanesOpen !== null && (
                     <AppText variant="caption" muted>
                       {t("detail.lanesOpen", { lanes: view.lanesOpen })}
                     </AppText>

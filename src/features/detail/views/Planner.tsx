@@ -4,6 +4,7 @@ import {
   daysAhead,
   formatClock,
   formatDuration,
+  isOpenAt,
   planCrossing,
   type PlanInput,
 } from "@border-wait/rules";
@@ -16,13 +17,21 @@ import { Segments } from "@/src/components/ui/Segments";
 import { usePalette } from "@/src/contexts/PaletteContext";
 import { useWording } from "@/src/hooks/useWording";
 
-export function Planner(input: Omit<PlanInput, "deadline">): ReactElement {
+export function Planner(
+  input: Omit<PlanInput, "deadline"> & { laneClosed: boolean },
+): ReactElement {
   const { t, language, clock } = useWording();
   const { accent } = usePalette();
   const { now } = input;
   const [deadline, setDeadline] = useState(Math.ceil(now / HOUR + 2) * HOUR);
   const day = daysAhead(deadline, now);
-  const plan = planCrossing({ ...input, deadline });
+  // A lane that CBP shows closed during opening hours is not counted on for the next hour.
+  const shut = input.laneClosed && isOpenAt(input.hours, now, input.timeZone);
+  const plan = planCrossing({
+    ...input,
+    deadline,
+    now: shut ? now + HOUR : now,
+  });
 
   function moveTo(time: number): void {
     if ([0, 1].includes(daysAhead(time, now))) setDeadline(time);
