@@ -87,12 +87,15 @@ export function OutlookChart({
     low: formatDuration(next.lowMin),
     high: formatDuration(next.highMin),
   });
-  const ticks = [-2.5, 0, 2.5, 5].map((offset) => ({
-    x: xOf(now + offset * HOUR),
-    label:
-      offset === 0
-        ? t("outlook.now")
-        : formatClock(now + offset * HOUR, language),
+  const thisHour = Math.round(now / HOUR) * HOUR;
+  const ticks = [
+    thisHour - 2 * HOUR,
+    now,
+    thisHour + 3 * HOUR,
+    thisHour + 5 * HOUR,
+  ].map((time, index) => ({
+    x: xOf(time),
+    label: index === 1 ? t("outlook.now") : formatClock(time, language),
   }));
 
   return (

@@ -9,7 +9,7 @@ import {
 } from "@border-wait/rules";
 import { router } from "expo-router";
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { Panel } from "@/src/components/ui/Panel";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -20,6 +20,12 @@ import { reportLines } from "@/src/features/waits/reportLines";
 import { useLaneReport } from "@/src/features/waits/useLaneReport";
 import { ReportBody } from "@/src/features/waits/views/ReportBody";
 import { useWording } from "@/src/hooks/useWording";
+
+// On the web a button's label must repeat its visible text word for word, which a sentence does not.
+const CARD_ROLES =
+  Platform.OS === "web"
+    ? ({ card: "group", name: "link" } as const)
+    : ({ card: "button", name: undefined } as const);
 
 /** Keeps an outlook on the device, so that Detail's planner works once the signal is gone. */
 function useOutlookAtHand(port: Port, snapshot: Snapshot | undefined): void {
@@ -70,13 +76,16 @@ export function FavouriteCard({
 
   return (
     <Touchable
+      role={CARD_ROLES.card}
       testID={`card-${port.id}`}
       aria-label={spoken.join(" ")}
       onPress={() => router.push(`/crossing/${port.id}`)}
     >
       <Panel>
         <View>
-          <AppText variant="heading">{name}</AppText>
+          <AppText role={CARD_ROLES.name} variant="heading">
+            {name}
+          </AppText>
           <AppText variant="small" muted>
             {port.cityOther} → {port.cityUS} · {lane}
           </AppText>

@@ -1,0 +1,75 @@
+import { execFileSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+import { chromium } from "playwright-core";
+import { startBackend } from "../server/support.ts";
+
+const WEB_ROOT = fileURLToPath(new URL("../../dist/web", import.meta.url));
+
+export function launchChromium() {
+  return chromium.launch({
+    executablePath:
+      process.env.CHROMIUM_PATH ??
+      execFileSync("which", ["chromium"], { encoding: "utf8" }).trim(),
+    args: [
+      "--disable-gpu",
+      "--disable-quic",
+      "--disable-background-networking",
+      "--disable-component-update",
+    ],
+  });
+}
+
+/** The built app in a phone-sized page, against the real backend, both on the test's clock. */
+export async function startPhone(
+  t,
+  browser,
+  { favourites = [], at, ...options } = {},
+) {
+  const server = await startBackend(t, { webRoot: WEB_ROOT, at });
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: "es-MX",
+    timezoneId: "America/Tijuana",
+    serviceWorkers: "block",
+    ...options,
+  });
+  t.after(() => context.close());
+  context.setDefaultTimeout(30_000);
+  await context.clock.install({ time: server.clock() });
+  await context.addInitScript((ids) => {
+    const key = "border-wait/favourites/1";
+    const stored = ids.map((portId, order) => ({
+      portId,
+      order,
+      addedAt: "2025-06-01T00:00:00Z",
+    }));
+    if (location.protocol === "http:" && !localStorage.getItem(key))
+      localStorage.setItem(key, JSON.stringify(stored));
+  }, favourites);
+  const page = await context.newPage();
+  const errors = [];
+  page.on("pageerror", (error) => errors.push(error.message));
+  return {
+    ...server,
+    context,
+    page,
+    errors,
+    open: (path = "/") => page.goto(server.url + path),
+    see: (text, within = page) =>
+      within.getByText(text).filter({ visible: true }).first().waitFor(),
+    tap: (name, role = "button") =>
+      page.getByRole(role, { name }).filter({ visible: true }).first().click(),
+    async passOnBoth(minutes) {
+      server.pass(minutes);
+      await context.clock.fastForward(minutes * 60_000);
+    },
+    stored: (text) =>
+      page.waitForFunction(
+        (wanted) =>
+          localStorage.getItem("border-wait/replies/1")?.includes(wanted),
+        text,
+      ),
+    offlineReady: () =>
+      page.evaluate(() => navigator.serviceWorker.ready.then(() => true)),
+  };
+}
