@@ -1,4 +1,4 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, onSendHookHandler } from "fastify";
 import { Counter, Gauge, Registry } from "prom-client";
 import { healthShape, type Health } from "../health.ts";
 import type { Poller } from "../poller.ts";
@@ -20,13 +20,15 @@ export interface OperatorParts {
 /** Counts replies in plain numbers: a labelled metric per request would cost more than the reply. */
 function countReplies(app: FastifyInstance): Map<string, number[]> {
   const byRoute = new Map<string, number[]>();
-  app.addHook("onSend", (request, reply, payload, done) => {
-    const route =
-      (request.routeOptions.config as { url?: string }).url ?? "other";
-    let byClass = byRoute.get(route);
-    if (!byClass) byRoute.set(route, (byClass = [0, 0, 0, 0, 0, 0]));
-    byClass[Math.floor(reply.statusCode / 100)]! += 1;
-    done(null, payload);
+  // A hook for each route knows its name without asking the request for it.
+  app.addHook("onRoute", (route) => {
+    const byClass = byRoute.get(route.url) ?? [0, 0, 0, 0, 0, 0];
+    byRoute.set(route.url, byClass);
+    const count: onSendHookHandler = (_, reply, payload, done) => {
+      byClass[Math.floor(reply.statusCode / 100)]! += 1;
+      done(null, payload);
+    };
+    route.onSend = [route.onSend ?? [], count].flat();
   });
   return byRoute;
 }
